@@ -1,0 +1,25 @@
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from 'react-native-paper';
+import {CORNER_RADIUS} from '../theme';
+
+export function Card({style, children}) {
+  const {colors} = useTheme();
+  return (
+    <View
+      style={[
+        styles.card,
+        {backgroundColor: colors.surface, borderColor: colors.outlineVariant},
+        style,
+      ]}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    borderRadius: CORNER_RADIUS,
+    borderWidth: StyleSheet.hairlineWidth,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,76 @@
+import {createStore} from 'zustand/vanilla';
+import {UserError} from './UserError';
+
+const WRITE_FAILURE_MESSAGE = {text: 'Could not save the change. Try again.'};
+
+/** Holds the snackbar message and the confirmation dialog. */
+export function createFeedbackStore() {
+  const store = createStore(() => ({message: null, confirmation: null}));
+  let messageCount = 0;
+
+  /** `message` is {text, action?: {label, onPress}}. */
+  function showMessage(message) {
+    messageCount += 1;
+    store.setState({message: {...message, id: messageCount}});
+  }
+
+  function dismissMessage() {
+    store.setState({message: null});
+  }
+
+  /**
+   * Runs `runAction` and resolves with whether it succeeded. A rejection shows
+   * the message of a UserError, or else `failureMessage`.
+   */
+  async function attemptAction(
+    runAction,
+    failureMessage = WRITE_FAILURE_MESSAGE,
+  ) {
+    if (store.getState().message?.isFailure) {
+      dismissMessage();
+    }
+    try {
+      await runAction();
+      return true;
+    } catch (error) {
+      if (error instanceof UserError) {
+        showMessage({text: error.message, isFailure: true});
+      } else {
+        console.warn('Action failed', error);
+        showMessage({...failureMessage, isFailure: true});
+      }
+      return false;
+    }
+  }
+
+  /** Shows {title, text, confirmLabel, cancelLabel?} and resolves with whether it was confirmed. */
+  function requestConfirmation(dialog) {
+    return new Promise(resolve => {
+      store.setState({confirmation: {...dialog, resolve}});
+    });
+  }
+
+  function resolveConfirmation(isConfirmed) {
+    store.getState().confirmation?.resolve(isConfirmed);
+    store.setState({confirmation: null});
+  }
+
+  /** Drops what belongs to the previous screen. A failure or an offer such as Undo stays. */
+  function clearScreenFeedback() {
+    const {message} = store.getState();
+    if (!message?.isFailure && !message?.action) {
+      dismissMessage();
+    }
+    resolveConfirmation(false);
+  }
+
+  return {
+    ...store,
+    showMessage,
+    dismissMessage,
+    attemptAction,
+    requestConfirmation,
+    resolveConfirmation,
+    clearScreenFeedback,
+  };
+}
