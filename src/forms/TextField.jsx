@@ -2,7 +2,7 @@ import {useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {TextInput, useTheme} from 'react-native-paper';
 import {AppText} from '../components/AppText';
-import {CORNER_RADIUS, spacing} from '../theme';
+import {CORNER_RADIUS, MAX_CONTROL_FONT_SCALE, spacing} from '../theme';
 
 /** Has no maxLength, which would cut pasted text silently; `error` reports the excess. */
 export function TextField({
@@ -33,6 +33,7 @@ export function TextField({
         accessibilityLabel={label}
         accessibilityHint={caption}
         error={Boolean(error)}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={{backgroundColor: colors.surface}}
         outlineStyle={styles.outline}
         contentStyle={inputProps.multiline && styles.multiline}

@@ -53,7 +53,9 @@ export function ProjectDetailScreen({entry, navigation}) {
     <Screen header={<Header title="Project" action={headerActions} />}>
       <ScrollView contentContainerStyle={styles.content}>
         <Card style={styles.metadata}>
-          <AppText variant="title">{project.title}</AppText>
+          <AppText variant="title" numberOfLines={4}>
+            {project.title}
+          </AppText>
           {project.showName ? (
             <AppText variant="caption" color="onSurfaceVariant">
               {project.showName}
