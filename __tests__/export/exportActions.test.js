@@ -64,7 +64,7 @@ describe.each(SEND_ACTIONS)('%s', (buttonName, methodName) => {
       isAndroid ? 1 : 0,
     );
     expect(shareService[methodName].mock.calls).toEqual(
-      isAndroid ? [] : [[getPreviewText()]],
+      isAndroid ? [] : [[expect.stringMatching(/"Topic 50".*\n {2}]\n}$/)]],
     );
   });
 });

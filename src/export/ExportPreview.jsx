@@ -3,19 +3,7 @@ import {FlatList, StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {AppText} from '../components/AppText';
 import {CORNER_RADIUS, spacing} from '../theme';
-
-// Laying out one Text of thousands of lines blocks the UI thread. A usual
-// export fits one block, so a selection can span all of it.
-const BLOCK_LINE_COUNT = 150;
-
-function splitIntoBlocks(text) {
-  const lines = text.split('\n');
-  const blocks = [];
-  for (let index = 0; index < lines.length; index += BLOCK_LINE_COUNT) {
-    blocks.push(lines.slice(index, index + BLOCK_LINE_COUNT).join('\n'));
-  }
-  return blocks;
-}
+import {splitIntoBlocks} from './splitIntoBlocks';
 
 /** A virtualized view of `text`. `children` scroll with it, above the preview. */
 export function ExportPreview({fileName, text, children}) {

@@ -7,14 +7,15 @@ const CHARACTER_PATTERN = /\P{M}\p{M}*/gu;
 /** Cuts `text` between characters; a character includes its combining marks. */
 function truncateToBytes(text, maxByteCount) {
   const encoder = new TextEncoder();
-  let byteCount = 0;
-  for (const match of text.matchAll(CHARACTER_PATTERN)) {
-    byteCount += encoder.encode(match[0]).length;
-    if (byteCount > maxByteCount) {
-      return text.slice(0, match.index);
-    }
+  if (encoder.encode(text).length <= maxByteCount) {
+    return text;
   }
-  return text;
+  let byteCount = 0;
+  const fittingCharacters = text.match(CHARACTER_PATTERN).filter(character => {
+    byteCount += encoder.encode(character).length;
+    return byteCount <= maxByteCount;
+  });
+  return fittingCharacters.join('');
 }
 
 export function buildFileName(title, extension) {
