@@ -120,6 +120,19 @@ test('typing in the sheet replaces the prefilled title', async () => {
   expect(await getField(page, 'Title').inputValue()).toBe('Intro');
 });
 
+test('the second tap of a double tap does not press a button of the sheet', async () => {
+  await openPlayerWithAudio();
+  await getButton(page, 'Add chapter here').dblclick({
+    delay: 50,
+    position: {x: 250, y: 24},
+  });
+  await getField(page, 'Title').fill('Intro');
+  await getButton(page, 'Save').dblclick({delay: 50});
+  await pressButton(page, 'Pause');
+
+  expect(await getRowLabels()).toEqual(['Intro, 0:00.000']);
+});
+
 test('dragging a handle reorders the chapters', async () => {
   await markTwoChaptersAndOpen('Chapters');
   const handle = page.getByTestId('drag-handle').first();

@@ -1,4 +1,4 @@
-import {validateChapters} from '../../src/chapters/validateChapters';
+import {isError, validateChapters} from '../../src/chapters/validateChapters';
 import {buildChapters} from '../support/records';
 
 const OPTIONS = {audioDurationMs: 180000, format: 'txt'};
@@ -66,6 +66,12 @@ test('an unknown duration gives no upper bound', () => {
   expect(
     validateStartTimes([0, 10000, 90000000], {audioDurationMs: null}),
   ).toEqual([]);
+});
+
+test('isError selects errors and not warnings', () => {
+  expect(validateStartTimes([5000, null]).filter(isError)).toMatchObject([
+    {code: 'UNPLACED'},
+  ]);
 });
 
 test('each code has its severity', () => {

@@ -115,6 +115,11 @@ describe('TXT', () => {
 
   test.each([
     ['all fields', {}, 'Ep 1\nThe Show\nAbout sound\n\n0:00 A'],
+    [
+      'no line when every field is empty',
+      {title: '', showName: '', summary: ''},
+      '0:00 A',
+    ],
     ['no empty field', {showName: ' ', summary: ''}, 'Ep 1\n\n0:00 A'],
     [
       'LF line ends',

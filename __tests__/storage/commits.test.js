@@ -115,6 +115,32 @@ test('changes queued behind a deletion do not bring the project back', async () 
   expect(storage.items).toEqual({schemaVersion: '1', projectIndex: '[]'});
 });
 
+test.each([
+  ['updateProject', ['deleted', {}], 'This project has been deleted'],
+  ['updateChapter', ['p1', 'deleted', {}], 'This chapter has been deleted'],
+  ['updateTemplate', ['deleted', {}], 'This template has been deleted'],
+])(
+  '%s rejects a deleted record with a message',
+  async (actionName, args, expectedMessage) => {
+    const store = await loadStore(createMemoryStorage(buildProjectItems()));
+
+    await expect(store[actionName](...args)).rejects.toThrow(expectedMessage);
+  },
+);
+
+test('start-up keeps a correct index, whatever the order of the keys', async () => {
+  const items = {
+    ...buildProjectItems([], {id: 'p2'}),
+    ...buildProjectItems(),
+    projectIndex: '["p1","p2"]',
+  };
+  const storage = createMemoryStorage(items);
+
+  await loadStore(storage);
+
+  expect(storage.items).toEqual(items);
+});
+
 test('start-up completes a deletion that was interrupted after its commit', async () => {
   const storage = createMemoryStorage(buildProjectItems(CHAPTERS));
   await storage.removeItem('project:p1');

@@ -12,11 +12,13 @@ export function parseKey(key) {
   return {recordType, id};
 }
 
+export function filterKeys(keys, recordTypes) {
+  const prefixes = recordTypes.map(recordType => buildKey(recordType, ''));
+  return keys.filter(key => prefixes.some(prefix => key.startsWith(prefix)));
+}
+
 export function getRecordIds(keys, recordType) {
-  const prefix = buildKey(recordType, '');
-  return keys
-    .filter(key => key.startsWith(prefix))
-    .map(key => key.slice(prefix.length));
+  return filterKeys(keys, [recordType]).map(key => parseKey(key).id);
 }
 
 /** Returns the keys of the records that exist only for `project`. */

@@ -1,6 +1,7 @@
 import {readRecords, removeOrphanedKeys} from './batches';
 import {
   buildKey,
+  filterKeys,
   getDependentKeys,
   getRecordIds,
   PROJECT_INDEX_KEY,
@@ -9,11 +10,6 @@ import {
 } from './keys';
 import {DEFAULT_EXPORT_SETTINGS} from './records';
 import {repairProjectIndex, serializeProjectIndex} from './writeLibrary';
-
-function filterKeys(keys, recordTypes) {
-  const prefixes = recordTypes.map(recordType => buildKey(recordType, ''));
-  return keys.filter(key => prefixes.some(prefix => key.startsWith(prefix)));
-}
 
 function getRecords(recordsByKey, recordType, ids) {
   return ids

@@ -5,7 +5,7 @@ import {NativeModules, Platform} from 'react-native';
 const EVENT_EMITTER_METHODS = ['addListener', 'removeListeners'];
 
 const METHOD_NAMES_BY_MODULE = {
-  RNAsyncStorage: ['getValues', 'setValues'],
+  RNAsyncStorage: ['getKeys', 'getValues', 'setValues'],
   RNCClipboard: ['setString', ...EVENT_EMITTER_METHODS],
   RNDocumentPicker: [
     'keepLocalCopy',
