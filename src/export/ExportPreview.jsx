@@ -24,8 +24,6 @@ export function ExportPreview({fileName, text, children}) {
         </AppText>
       )}
       initialNumToRender={1}
-      maxToRenderPerBatch={1}
-      windowSize={5}
       // On Android, clipping a selectable Text disables its selection.
       removeClippedSubviews={false}
       contentContainerStyle={styles.content}

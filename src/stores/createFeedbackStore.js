@@ -55,10 +55,9 @@ export function createFeedbackStore() {
     store.setState({confirmation: null});
   }
 
-  /** Drops what belongs to the previous screen. A failure or an offer such as Undo stays. */
+  /** Drops what belongs to the previous screen. An offer such as Undo or Retry stays. */
   function clearScreenFeedback() {
-    const {message} = store.getState();
-    if (!message?.isFailure && !message?.action) {
+    if (!store.getState().message?.action) {
       dismissMessage();
     }
     resolveConfirmation(false);
