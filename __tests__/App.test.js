@@ -1,10 +1,12 @@
 import * as exportModule from '../src/export/buildExport';
+import {createFakeServices} from './support/createFakeServices';
 import {
   advanceTime,
   enterText,
   getButton,
   pressButton,
 } from './support/interactions';
+import {buildProjectItems} from './support/records';
 import {renderApp, renderProjectScreen} from './support/renderApp';
 
 afterEach(() => {
@@ -47,4 +49,14 @@ test('a render error shows a screen that leads back to Projects', async () => {
   await pressButton('Back to Projects');
 
   expect(getButton('New project')).toBeVisible();
+});
+
+test('a remounted app resets the speed that the player service kept', async () => {
+  const services = createFakeServices(buildProjectItems());
+  services.playerService.playbackRate = 2;
+  await renderApp(services);
+
+  await pressButton('Ep 1');
+
+  expect(services.playerService.playbackRate).toBe(1);
 });

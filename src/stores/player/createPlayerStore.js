@@ -57,6 +57,8 @@ export function createPlayerStore(playerService, positionStore) {
       },
     });
     setState({isLoaded: true, durationMs});
+    // The service outlives this store when Android recreates the activity.
+    playerService.setPlaybackRate(getState().playbackRate);
     const {positionMs} = positionStore.getState();
     if (positionMs > 0) {
       seekTo(positionMs);

@@ -3,14 +3,15 @@
     <!-- Debug builds load JavaScript from Metro. The release manifest removes this permission. -->
     <uses-permission android:name="android.permission.INTERNET" />
 
-    <!-- enableOnBackInvokedCallback is false because React Navigation does not support predictive back. -->
+    <!-- enableOnBackInvokedCallback is false because React Navigation does not support predictive back.
+         supportsRtl is false because the interface is in English only. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
         android:enableOnBackInvokedCallback="false"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
-        android:supportsRtl="true"
+        android:supportsRtl="false"
         android:theme="@style/AppTheme"
         android:usesCleartextTraffic="${usesCleartextTraffic}">
         <activity
