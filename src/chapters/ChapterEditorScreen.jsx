@@ -55,10 +55,7 @@ export function ChapterEditorScreen({entry, route}) {
   function restoreChapter(index) {
     feedbackStore.attemptAction(
       () => libraryStore.restoreChapter(project.id, chapter, index),
-      {
-        text: 'Could not restore the chapter',
-        action: {label: 'Retry', onPress: () => restoreChapter(index)},
-      },
+      {text: 'Could not restore the chapter', canRetry: true},
     );
   }
 

@@ -28,10 +28,7 @@ export const PlayerChapterRow = memo(function PlayerChapterRowContent({
   function setChapterStart(startMs) {
     feedbackStore.attemptAction(
       () => libraryStore.setChapterStart(projectId, chapterId, startMs),
-      {
-        text: 'Could not save the start time',
-        action: {label: 'Retry', onPress: () => setChapterStart(startMs)},
-      },
+      {text: 'Could not save the start time', canRetry: true},
     );
   }
 
@@ -105,7 +102,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
   },
-  // Gives way to the title when "Set to current" leaves little room.
+  // Shrinks so that the title keeps its minWidth beside "Set to current".
   missingTime: {flexShrink: 1},
   title: {flex: 1, minWidth: 104},
   activeTitle: {fontWeight: '700'},

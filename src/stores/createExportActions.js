@@ -68,13 +68,10 @@ export function createExportActions({
         await writeExport(projectId, directoryUri);
       }
     }
-    function attemptSave() {
-      return attemptAction(saveFile, {
-        text: 'Could not save file',
-        action: {label: 'Retry', onPress: attemptSave},
-      });
-    }
-    return attemptSave();
+    return attemptAction(saveFile, {
+      text: 'Could not save file',
+      canRetry: true,
+    });
   }
 
   return {shareExport, copyExport, saveExport};

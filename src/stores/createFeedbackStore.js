@@ -1,7 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 import {UserError} from './UserError';
 
-const WRITE_FAILURE_MESSAGE = {text: 'Could not save the change. Try again.'};
+const WRITE_FAILURE = {text: 'Could not save the change. Try again.'};
 
 /** Holds the snackbar message and the confirmation dialog. */
 export function createFeedbackStore() {
@@ -20,12 +20,10 @@ export function createFeedbackStore() {
 
   /**
    * Runs `runAction` and resolves with whether it succeeded. A rejection shows
-   * the message of a UserError, or else `failureMessage`.
+   * the message of a UserError, or else `failure.text`. With `failure.canRetry`,
+   * that text has a Retry button, which runs `runAction` again.
    */
-  async function attemptAction(
-    runAction,
-    failureMessage = WRITE_FAILURE_MESSAGE,
-  ) {
+  async function attemptAction(runAction, failure = WRITE_FAILURE) {
     if (store.getState().message?.isFailure) {
       dismissMessage();
     }
@@ -37,7 +35,15 @@ export function createFeedbackStore() {
         showMessage({text: error.message, isFailure: true});
       } else {
         console.warn('Action failed', error);
-        showMessage({...failureMessage, isFailure: true});
+        const retryAction = {
+          label: 'Retry',
+          onPress: () => attemptAction(runAction, failure),
+        };
+        showMessage({
+          text: failure.text,
+          action: failure.canRetry ? retryAction : undefined,
+          isFailure: true,
+        });
       }
       return false;
     }
@@ -55,7 +61,7 @@ export function createFeedbackStore() {
     store.setState({confirmation: null});
   }
 
-  /** Drops what belongs to the previous screen. An offer such as Undo or Retry stays. */
+  /** Cancels the dialog and dismisses the message, unless it has an action such as Undo. */
   function clearScreenFeedback() {
     if (!store.getState().message?.action) {
       dismissMessage();
