@@ -1,4 +1,5 @@
-import {useRef, useState} from 'react';
+import {useState} from 'react';
+import {useSubmitLock} from './useSubmitLock';
 
 /**
  * Holds the text of a form. `rules` maps each field name to a function that
@@ -7,7 +8,7 @@ import {useRef, useState} from 'react';
  */
 export function useForm({initialValues, rules, onSubmit}) {
   const [editedValues, setEditedValues] = useState({});
-  const isSubmitLocked = useRef(false);
+  const submitOnce = useSubmitLock();
   const values = {...initialValues, ...editedValues};
   const fieldNames = Object.keys(rules);
 
@@ -30,9 +31,8 @@ export function useForm({initialValues, rules, onSubmit}) {
   async function submitForm() {
     if (fieldNames.some(fieldName => rules[fieldName](values[fieldName]))) {
       setEditedValues(values);
-    } else if (!isSubmitLocked.current) {
-      isSubmitLocked.current = true;
-      isSubmitLocked.current = await onSubmit(values);
+    } else {
+      await submitOnce(() => onSubmit(values));
     }
   }
 

@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {AppText} from '../components/AppText';
 import {Card} from '../components/Card';
@@ -7,6 +7,7 @@ import {Header} from '../components/Header';
 import {PressableListRow} from '../components/ListRow';
 import {Screen} from '../components/Screen';
 import {SegmentedControl} from '../components/SegmentedControl';
+import {useSubmitLock} from '../forms/useSubmitLock';
 import {useStores} from '../stores/StoresContext';
 import {formatCount} from '../text/formatCount';
 import {spacing} from '../theme';
@@ -28,7 +29,7 @@ export function ApplyTemplateScreen({entry, navigation}) {
   const templates = useSortedTemplates();
   const [selectedId, setSelectedId] = useState(null);
   const [mode, setMode] = useState('append');
-  const isApplyLocked = useRef(false);
+  const submitOnce = useSubmitLock();
   const selectedTemplate =
     templates.find(({id}) => id === selectedId) ?? templates[0];
 
@@ -47,15 +48,12 @@ export function ApplyTemplateScreen({entry, navigation}) {
     }
   }
 
-  async function handleApply() {
+  async function confirmAndApplyTemplate() {
     const isDestructive = mode === 'replace' && chapters.length > 0;
-    if (
-      !isApplyLocked.current &&
-      (!isDestructive || (await confirmReplacement()))
-    ) {
-      isApplyLocked.current = true;
-      isApplyLocked.current = await feedbackStore.attemptAction(applyTemplate);
+    if (isDestructive && !(await confirmReplacement())) {
+      return false;
     }
+    return feedbackStore.attemptAction(applyTemplate);
   }
 
   function renderTemplate({item: template}) {
@@ -92,7 +90,11 @@ export function ApplyTemplateScreen({entry, navigation}) {
       footer={
         <Footer>
           <FooterButton label="Cancel" onPress={() => navigation.goBack()} />
-          <FooterButton isPrimary label="Apply" onPress={handleApply} />
+          <FooterButton
+            isPrimary
+            label="Apply"
+            onPress={() => submitOnce(confirmAndApplyTemplate)}
+          />
         </Footer>
       }>
       <FlatList
