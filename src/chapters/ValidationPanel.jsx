@@ -7,15 +7,15 @@ import {Card} from '../components/Card';
 import {ListRow, PressableListRow} from '../components/ListRow';
 import {spacing, TOUCH_TARGET_SIZE} from '../theme';
 import {
+  describeIssue,
   mapChapterTitles,
   SEVERITY_ICONS,
-  SEVERITY_LABELS,
   summarizeIssues,
 } from './issues';
 
 function IssueRow({issue, chapterTitle, onOpenChapter}) {
-  const {chapterId, severity, message} = issue;
-  const description = `${SEVERITY_LABELS[severity]}: ${message}`;
+  const {chapterId, severity} = issue;
+  const description = describeIssue(issue);
   const content = (
     <View style={styles.issue}>
       <AppIcon name={SEVERITY_ICONS[severity]} color={severity} size={18} />

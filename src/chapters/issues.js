@@ -12,7 +12,11 @@ export function validateEntry({project, chapters, exportSettings}) {
   });
 }
 
-/** Returns the icon, colour and title that sum up `issues`, as ListRow props. */
+export function describeIssue({severity, message}) {
+  return `${SEVERITY_LABELS[severity]}: ${message}`;
+}
+
+/** Returns the icon, colour and title that summarize `issues`, as ListRow props. */
 export function summarizeIssues(issues) {
   if (issues.length === 0) {
     return {

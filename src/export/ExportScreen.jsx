@@ -10,6 +10,7 @@ import {Header} from '../components/Header';
 import {ListRow} from '../components/ListRow';
 import {Screen} from '../components/Screen';
 import {useStores} from '../stores/StoresContext';
+import {countCharacters} from '../text/countCharacters';
 import {formatCount} from '../text/formatCount';
 import {spacing} from '../theme';
 import {buildExport} from './buildExport';
@@ -44,7 +45,7 @@ function ExportFooter({projectId, isDisabled}) {
 }
 
 function DescriptionLengthHint({text}) {
-  const characterCount = Array.from(text).length;
+  const characterCount = countCharacters(text);
   return characterCount > MAX_YOUTUBE_DESCRIPTION_LENGTH ? (
     <Card>
       <ListRow

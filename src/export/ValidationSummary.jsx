@@ -1,10 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {Divider} from 'react-native-paper';
-import {
-  SEVERITY_LABELS,
-  summarizeIssues,
-  validateEntry,
-} from '../chapters/issues';
+import {summarizeIssues, validateEntry} from '../chapters/issues';
 import {AppIcon} from '../components/AppIcon';
 import {AppText} from '../components/AppText';
 import {Card} from '../components/Card';
@@ -32,10 +28,10 @@ export function ValidationSummary({entry, onOpenChapters}) {
       <Divider />
       <View style={styles.groups}>
         {groupIssues(issues, entry.chapters).map(
-          ({code, severity, message, detail}) => (
+          ({code, severity, description, detail}) => (
             <View key={code}>
               <AppText variant="label" color={severity}>
-                {SEVERITY_LABELS[severity]}: {message}
+                {description}
               </AppText>
               {detail ? (
                 <AppText variant="caption" color="onSurfaceVariant">

@@ -1,7 +1,8 @@
-import {mapChapterTitles} from '../chapters/issues';
+import {describeIssue, mapChapterTitles} from '../chapters/issues';
+import {MAX_TEMPLATE_ITEM_COUNT} from '../templates/templateForm';
 
-// As many as one template can add, so its unplaced chapters are all named.
-const MAX_UNPLACED_TITLE_COUNT = 200;
+// Names every unplaced chapter that one template can add.
+const MAX_UNPLACED_TITLE_COUNT = MAX_TEMPLATE_ITEM_COUNT;
 const MAX_TITLE_COUNT = 5;
 
 function formatTitleList(titles, maxCount) {
@@ -10,7 +11,7 @@ function formatTitleList(titles, maxCount) {
   return omittedCount > 0 ? `${list} and ${omittedCount} more` : list;
 }
 
-/** Returns one {code, severity, message, detail} per code, where `detail` names the chapters. */
+/** Returns one {code, severity, description, detail} per code, where `detail` names the chapters. */
 export function groupIssues(issues, chapters) {
   const titlesById = mapChapterTitles(chapters);
   const codes = new Set(issues.map(issue => issue.code));
@@ -23,7 +24,12 @@ export function groupIssues(issues, chapters) {
       code === 'UNPLACED'
         ? `Not exported: ${formatTitleList(titles, MAX_UNPLACED_TITLE_COUNT)}`
         : formatTitleList(titles, MAX_TITLE_COUNT);
-    const {severity, message} = group[0];
-    return {code, severity, message, detail};
+    const [firstIssue] = group;
+    return {
+      code,
+      severity: firstIssue.severity,
+      description: describeIssue(firstIssue),
+      detail,
+    };
   });
 }

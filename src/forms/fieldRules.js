@@ -1,3 +1,4 @@
+import {countCharacters} from '../text/countCharacters';
 import {formatCount} from '../text/formatCount';
 import {parseTimestamp} from '../time/timestamp';
 
@@ -8,7 +9,7 @@ export function checkRequired(text, message) {
 }
 
 export function checkLength(text, maxLength) {
-  const excessLength = Array.from(text.trim()).length - maxLength;
+  const excessLength = countCharacters(text.trim()) - maxLength;
   return excessLength > 0
     ? `Too long by ${formatCount(excessLength, 'character')}. The limit is ${formatCount(maxLength, 'character')}.`
     : null;
