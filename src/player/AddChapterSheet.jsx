@@ -9,7 +9,7 @@ import {useForm} from '../forms/useForm';
 import {useStores} from '../stores/StoresContext';
 
 export function AddChapterSheet({project, draft, wasPlaying, onClose}) {
-  const {libraryStore, playerStore, feedbackStore} = useStores();
+  const {libraryStore, feedbackStore} = useStores();
   const form = useForm({
     initialValues: formatChapterValues(draft),
     rules: CHAPTER_RULES,
@@ -19,21 +19,16 @@ export function AddChapterSheet({project, draft, wasPlaying, onClose}) {
       ),
   });
 
-  function closeSheet({shouldResume}) {
-    playerStore.exitPreview();
-    onClose({shouldResume});
-  }
-
   async function saveChapter(fields) {
     await libraryStore.addChapter(project.id, fields);
-    closeSheet({shouldResume: true});
+    onClose({shouldResume: true});
   }
 
   return (
     <FormSheet
       title="New chapter"
       form={form}
-      onCancel={() => closeSheet({shouldResume: wasPlaying})}>
+      onCancel={() => onClose({shouldResume: wasPlaying})}>
       <ChapterFields form={form} project={project} isNewChapter />
     </FormSheet>
   );

@@ -29,6 +29,7 @@ export function PlayerScreen({entry, navigation}) {
   }
 
   function closeAddChapterSheet({shouldResume}) {
+    playerStore.exitPreview();
     setPendingMark(null);
     // A save can resolve after the user has left the screen.
     if (shouldResume && navigation.isFocused()) {
