@@ -9,7 +9,7 @@ export function runAndFlush(runAction) {
 }
 
 export function advanceTime(durationMs) {
-  return runAndFlush(() => jest.advanceTimersByTime(durationMs));
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 export function emitEvent(element, eventName, ...args) {

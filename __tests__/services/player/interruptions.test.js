@@ -1,12 +1,12 @@
 import {act} from '@testing-library/react-native';
 import {
-  advanceTime,
   emitNativeEvent,
   getNativeView,
   renderLoadedPlayer,
   renderPlayingPlayer,
   startOperation,
 } from '../support/renderPlayer';
+import {advanceTime} from '../../support/interactions';
 
 const CONFIRMATION_DELAY_MS = 500;
 

@@ -1,13 +1,13 @@
 import {act, screen} from '@testing-library/react-native';
 import {nativeModules} from '../support/nativeModules';
 import {
-  advanceTime,
   emitNativeEvent,
   renderLoadedPlayer,
   renderLoadingPlayer,
   renderPlayer,
   startOperation,
 } from '../support/renderPlayer';
+import {advanceTime} from '../../support/interactions';
 
 const {getCurrentPosition, seekCmd} = nativeModules.VideoManager;
 const STATES_WITHOUT_AUDIO = [

@@ -33,10 +33,6 @@ export async function emitNativeEvent(eventName, nativeEvent = {}) {
   await act(async () => getNativeView().props[eventName]({nativeEvent}));
 }
 
-export async function advanceTime(timeMs) {
-  await act(() => jest.advanceTimersByTimeAsync(timeMs));
-}
-
 /** Calls `operation`, and returns an object that follows the state of its promise. */
 export async function startOperation(operation) {
   const result = {status: 'pending'};
