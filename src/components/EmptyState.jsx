@@ -4,7 +4,7 @@ import {spacing} from '../theme';
 import {AppIcon} from './AppIcon';
 import {AppText} from './AppText';
 
-/** Fills a screen that has no content. `children` are the buttons that lead on. */
+/** Fills a screen that has no content. `children` are its action buttons. */
 export function EmptyState({icon, title, text, children}) {
   const {colors} = useTheme();
   return (

@@ -15,7 +15,7 @@ export function confirmDiscard(feedbackStore) {
 
 /**
  * Asks for confirmation before the screen is removed while `isDirty`. Returns
- * `closeScreen`, which skips the question and goes back unless given `navigate`.
+ * `closeScreen`, which skips the dialog and goes back unless given `navigate`.
  */
 export function useDiscardGuard(isDirty) {
   const navigation = useNavigation();

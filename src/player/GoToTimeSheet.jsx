@@ -11,7 +11,7 @@ export function GoToTimeSheet({initialPositionMs, durationMs, onClose}) {
     initialValues: {time: formatTimestamp(initialPositionMs)},
     rules: {time: checkTimestamp},
     onSubmit: ({time}) => {
-      // A typed time is exact, so playback must not move on before it is marked.
+      // Pauses so that the position still equals the typed time at the next capture.
       playerStore.pausePlayback();
       playerStore.seekTo(parseTimestamp(time));
       onClose();

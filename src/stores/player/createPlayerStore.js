@@ -13,7 +13,7 @@ const UNLOADED_STATE = {
   preview: null, // {endMs, returnPositionMs} from startPreview until exitPreview.
 };
 
-/** Controls playback of one audio file. It knows nothing about projects. */
+/** Controls playback of one audio file, independently of projects. */
 export function createPlayerStore(playerService, positionStore) {
   const store = createStore(() => ({
     ...UNLOADED_STATE,
